@@ -1,0 +1,30 @@
+import { fileURLToPath } from "node:url"
+import { defineConfig } from "vitest/config"
+
+const BROWSER = ["e2e/**/*.test.ts", "**/*.browser.test.ts"]
+const NATIVE = ["**/*.compiled.test.ts"]
+const BUNDLES = ["**/*.bundle.test.ts"]
+// Jest runs these, under Expo's iOS and Android presets.
+const PHONE = ["**/*.phone.test.ts"]
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL(".", import.meta.url)) } },
+  test: {
+    globals: true,
+    testTimeout: 120_000,
+    hookTimeout: 600_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "unit",
+          include: ["**/*.test.ts"],
+          exclude: ["node_modules", ".cache", ...BROWSER, ...NATIVE, ...BUNDLES, ...PHONE],
+        },
+      },
+      { extends: true, test: { name: "browser", include: BROWSER } },
+      { extends: true, test: { name: "native", include: NATIVE } },
+      { extends: true, test: { name: "bundles", include: BUNDLES } },
+    ],
+  },
+})
