@@ -1,0 +1,32 @@
+const KATAKANA_TO_HIRAGANA = 0x60
+
+// Pairs that look alike or that a keyboard swaps unasked, and that NFKC keeps apart.
+const LOOKALIKES: Record<string, string> = {
+  "〜": "~",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  "−": "-",
+  "‐": "-",
+  "ς": "σ",
+}
+
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u2060\uFE00-\uFE0F\uFEFF]|\uDB40[\uDD00-\uDDEF]/g
+
+/** Makes text blind to width, case and the choice of hiragana or katakana. */
+export function foldForSearch(text: string): string {
+  return (
+    text
+      .replace(INVISIBLE, "")
+      // NFKC would put a space before a free-standing voicing mark instead of joining it.
+      .replace(/[゛゜]/g, (mark) => (mark === "゛" ? "\u3099" : "\u309A"))
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[ァ-ヶヽ]/g, (kana) =>
+        String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
+      )
+      .replace(/[〜‘’“”−‐ς]/g, (character) => LOOKALIKES[character] ?? character)
+      .normalize("NFC")
+  )
+}
