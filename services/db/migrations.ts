@@ -40,7 +40,21 @@ export const MIGRATIONS: readonly string[] = [
     ocrText TEXT,
     PRIMARY KEY (itemId, position)
   ) STRICT;
-  CREATE INDEX images_unread ON images (ocrState) WHERE ocrState IN ('none', 'queued');
+
+  -- The unread images of active items. Items are only ever replaced whole, so one trigger is enough.
+  CREATE TABLE ocr_line (
+    itemId TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    ocrState TEXT NOT NULL,
+    listedAt INTEGER NOT NULL,
+    PRIMARY KEY (itemId, position)
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX ocr_line_order ON ocr_line (ocrState DESC, listedAt DESC, itemId, position);
+  CREATE TRIGGER join_ocr_line AFTER INSERT ON images WHEN new.ocrState IN ('none', 'queued') BEGIN
+    INSERT INTO ocr_line SELECT id, new.position, new.ocrState, listedAt FROM items
+    WHERE id = new.itemId AND deletedAt IS NULL AND heldAt IS NULL;
+  END;
+  CREATE TABLE ocr_attempts (imageId TEXT NOT NULL) STRICT;
 
   CREATE TABLE preview_images (
     itemId TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,
