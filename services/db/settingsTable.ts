@@ -15,9 +15,10 @@ export async function readSettings(sql: SqlReader): Promise<Settings> {
   }
 }
 
-export function writeSettings(sql: SqlWriter, change: Partial<Settings>): Promise<void> {
-  const entries = Object.entries(change)
-  return sql.run(
+export async function writeSettings(sql: SqlWriter, change: Partial<Settings>): Promise<void> {
+  const entries = Object.entries(change).filter(([, value]) => value !== undefined)
+  if (entries.length === 0) return
+  await sql.run(
     `UPDATE settings SET ${entries.map(([column]) => `${column} = ?`).join()}`,
     entries.map(([, value]) => (typeof value === "boolean" ? Number(value) : value)),
   )
