@@ -15,23 +15,26 @@ function fields(names: string): string {
 const PICTURE = fields("filePath thumbnailPath width height")
 
 // One row of JSON an item: a query for each table would cost a phone seven round trips.
+// A subquery's result is plain text to json_object unless json() marks it again.
 const WHOLE_ITEM = `json_object(
   ${fields("id url siteName fetchedTitle sharedTitle title text memo previewState")},
   ${fields("createdAt updatedAt listedAt deletedAt heldAt")},
-  'previewImage', (SELECT json_object(${PICTURE}) FROM preview_images WHERE itemId = items.id),
-  'images', (
+  'previewImage', json((
+    SELECT json_object(${PICTURE}) FROM preview_images WHERE itemId = items.id)),
+  'images', json((
     SELECT json_group_array(json_object(${PICTURE}, ${fields("id ocrText ocrState")}) ORDER BY position)
-    FROM images WHERE itemId = items.id),
-  'tagIds', (SELECT json_group_array(tagId ORDER BY tagId) FROM item_tags WHERE itemId = items.id),
-  'doneMarks', (
+    FROM images WHERE itemId = items.id)),
+  'tagIds', json((
+    SELECT json_group_array(tagId ORDER BY tagId) FROM item_tags WHERE itemId = items.id)),
+  'doneMarks', json((
     SELECT json_group_array(json_object(${fields("tagId doneAt")}) ORDER BY tagId)
-    FROM done_marks WHERE itemId = items.id),
-  'gift', (
+    FROM done_marks WHERE itemId = items.id)),
+  'gift', json((
     SELECT json_object(${fields("recipientNickname budgetMemo")})
-    FROM gifts WHERE itemId = items.id),
-  'resurface', (
+    FROM gifts WHERE itemId = items.id)),
+  'resurface', json((
     SELECT json_object(${fields("lastShownAt snoozedUntil")}, 'excluded', json(iif(excluded, 'true', 'false')))
-    FROM resurfacing WHERE itemId = items.id)
+    FROM resurfacing WHERE itemId = items.id))
 )`
 
 /** The items among `ids` that exist, in no particular order. */
