@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs"
 import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises"
 import { basename, dirname, join } from "node:path"
 import { fileURLToPath, pathToFileURL } from "node:url"
@@ -31,7 +32,10 @@ export function createNodeFiles(root: string): FileStore {
     readBytes: async (path) => new Uint8Array(await readFile(at(path))),
     write: async (path, content) => writeFile(await ready(path), content),
     copyIn: async (sourceUri, path) => copyFile(fileURLToPath(sourceUri), await ready(path)),
-    move: async (from, to) => rename(at(from), await ready(to)),
+    async move(from, to) {
+      if (existsSync(at(to))) throw new Error("A move needs a free name")
+      await rename(at(from), await ready(to))
+    },
     remove: (path) => rm(at(path), { recursive: true, force: true }),
     uri: async (path) => pathToFileURL(at(path)).href,
   }

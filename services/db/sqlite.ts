@@ -1,8 +1,8 @@
-import { openDatabaseAsync } from "expo-sqlite"
 import type { SqlConnection } from "./sqlConnection"
+import { openSqlite } from "./sqliteOpen"
 
 export async function connectToSqlite(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync("saved.db")
+  const database = await openSqlite("saved.db")
   return {
     exec: (sql) => database.execAsync(sql),
     all: (sql, params = []) => database.getAllAsync(sql, [...params]),
