@@ -35,6 +35,8 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: BUNDLE_ID,
+    // EAS numbers the app by itself. The extension must match, and takes its number from here.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
