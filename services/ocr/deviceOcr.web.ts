@@ -9,7 +9,7 @@ export const deviceOcr: OcrEngine = {
     const { createWorker, OEM, PSM } = await import("tesseract.js")
     // createWorker never settles when the language data fails to load. Only errorHandler hears.
     const worker = await new Promise<Worker>((resolve, reject) => {
-      createWorker("jpn+eng", OEM.LSTM_ONLY, {
+      createWorker("eng+jpn", OEM.LSTM_ONLY, {
         ...OWN_FILES,
         workerBlobURL: false,
         cacheMethod: "none",
