@@ -9,6 +9,9 @@ export const SEARCH_INDEX_VERSION = 1
 export const SEARCH_FIELDS = ["title", "memo", "site", "recipient", "text", "ocr", "url"] as const
 export type SearchField = (typeof SEARCH_FIELDS)[number]
 
+// White space, which no word of a query holds, so that none can match across two fields.
+const KEY_SEPARATOR = "\t"
+
 function readableLink(url: string): string {
   try {
     const decoded = decodeURI(url)
@@ -20,7 +23,7 @@ function readableLink(url: string): string {
 }
 
 function keyOf(...parts: (string | null | undefined)[]): string {
-  return foldForSearch(parts.filter(Boolean).join("\n"))
+  return foldForSearch(parts.filter(Boolean).join(" ")).replaceAll(KEY_SEPARATOR, " ")
 }
 
 export function searchKeysOf(item: Item): Record<SearchField, string> {
@@ -33,6 +36,16 @@ export function searchKeysOf(item: Item): Record<SearchField, string> {
     ocr: keyOf(...item.images.map((image) => image.ocrText)),
     url: keyOf(item.url && readableLink(item.url)),
   }
+}
+
+/** An item's keys as the one text that a search scans. */
+export function joinSearchKeys(keys: Record<SearchField, string>): string {
+  return SEARCH_FIELDS.map((field) => keys[field]).join(KEY_SEPARATOR)
+}
+
+export function fieldsHolding(joinedKeys: string, words: string[]): SearchField[] {
+  const keys = joinedKeys.split(KEY_SEPARATOR)
+  return SEARCH_FIELDS.filter((_, index) => words.some((word) => keys[index]?.includes(word)))
 }
 
 export function queryWords(query: string): string[] {

@@ -82,9 +82,11 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE item_tags (
     itemId TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
     tagId TEXT NOT NULL REFERENCES tags,
+    -- Null unless the item is active, so that a tag's page is read straight off the index.
+    listedAt INTEGER,
     PRIMARY KEY (itemId, tagId)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX item_tags_by_tag ON item_tags (tagId);
+  CREATE INDEX item_tags_by_tag ON item_tags (tagId, listedAt, itemId);
 
   CREATE TABLE done_marks (
     itemId TEXT NOT NULL,
@@ -119,16 +121,11 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
 
   CREATE TABLE search_keys (
-    itemId TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,
     listedAt INTEGER NOT NULL,
-    title TEXT NOT NULL,
-    memo TEXT NOT NULL,
-    site TEXT NOT NULL,
-    recipient TEXT NOT NULL,
-    text TEXT NOT NULL,
-    ocr TEXT NOT NULL,
-    url TEXT NOT NULL
-  ) STRICT;
+    itemId TEXT NOT NULL UNIQUE REFERENCES items ON DELETE CASCADE,
+    keys TEXT NOT NULL,
+    PRIMARY KEY (listedAt, itemId)
+  ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE taken_envelopes (id TEXT PRIMARY KEY, itemId TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
@@ -138,7 +135,7 @@ export const MIGRATIONS: readonly string[] = [
     linkPreview INTEGER NOT NULL,
     weeklyReview INTEGER NOT NULL,
     reviewWeekday INTEGER NOT NULL CHECK (reviewWeekday BETWEEN 1 AND 7),
-    reviewTime TEXT NOT NULL CHECK (reviewTime GLOB '[0-2][0-9]:[0-5][0-9]'),
+    reviewTime TEXT NOT NULL CHECK (reviewTime GLOB '[0-2][0-9]:[0-5][0-9]' AND reviewTime < '24'),
     proOwned INTEGER NOT NULL,
     searchIndexVersion INTEGER NOT NULL,
     lastExportAt INTEGER

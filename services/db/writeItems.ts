@@ -1,7 +1,7 @@
 import { isActive, kindOf, type Item } from "@/domain/item"
 import { linkKey } from "@/domain/linkKey"
 import { turnOf } from "@/domain/resurfacing"
-import { searchKeysOf } from "@/domain/search"
+import { joinSearchKeys, searchKeysOf } from "@/domain/search"
 import { readItems } from "./readItems"
 import type { SqlWriter } from "./sqlConnection"
 import { inBatches, insertRows, JSON_LIST, type SqlRow } from "./statements"
@@ -21,12 +21,13 @@ function resurfacingRow(item: Item): SqlRow {
 const CHILD_ROWS: Record<string, (item: Item) => SqlRow[]> = {
   images: (item) => item.images.map((image, position) => ({ ...image, position })),
   preview_images: (item) => (item.previewImage ? [{ ...item.previewImage }] : []),
-  item_tags: (item) => item.tagIds.map((tagId) => ({ tagId })),
+  item_tags: (item) =>
+    item.tagIds.map((tagId) => ({ tagId, listedAt: isActive(item) ? item.listedAt : null })),
   done_marks: (item) => item.doneMarks.map((mark) => ({ ...mark })),
   gifts: (item) => (item.gift ? [{ ...item.gift }] : []),
   resurfacing: (item) => [resurfacingRow(item)],
   search_keys: (item) =>
-    isActive(item) ? [{ listedAt: item.listedAt, ...searchKeysOf(item) }] : [],
+    isActive(item) ? [{ listedAt: item.listedAt, keys: joinSearchKeys(searchKeysOf(item)) }] : [],
 }
 
 export function eraseItems(sql: SqlWriter, ids: readonly string[]): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Cursor, ItemSummary, Page } from "@/domain/itemSummary"
-import { queryWords, SEARCH_FIELDS, withoutUnfinishedKana, type SearchField } from "@/domain/search"
-import type { SqlReader, SqlValue } from "../db/sqlConnection"
-import { JSON_LIST } from "../db/statements"
+import { fieldsHolding, queryWords, withoutUnfinishedKana, type SearchField } from "@/domain/search"
+import type { SqlReader } from "../db/sqlConnection"
 import { PAGE_SIZE, readPage } from "../items/summaries"
 import type { Library } from "../library"
 
@@ -15,46 +14,55 @@ export interface SearchHit extends ItemSummary {
   matchedFields: SearchField[]
 }
 
-const HAS_WORD = `(${SEARCH_FIELDS.map((field) => `instr(${field}, ?)`).join(" OR ")})`
-
-const FIELD_FLAGS = SEARCH_FIELDS.map(
-  (field) => `EXISTS (SELECT 1 FROM words WHERE instr(${field}, word)) AS ${field}`,
-).join()
-
-function findPositions(
-  sql: SqlReader,
-  words: string[],
-  { tagId, after }: SearchRequest,
-): Promise<Cursor[]> {
-  const conditions = words.map(() => HAS_WORD)
-  const params: SqlValue[] = words.flatMap((word) => SEARCH_FIELDS.map(() => word))
-  if (tagId) {
-    conditions.push("itemId IN (SELECT itemId FROM item_tags WHERE tagId = ?)")
-    params.push(tagId)
-  }
-  if (after) {
-    conditions.push("(listedAt, itemId) < (?, ?)")
-    params.push(after.at, after.id)
-  }
-  if (conditions.length === 0) return Promise.resolve([])
-  return sql.all<Cursor>(
-    `SELECT itemId AS id, listedAt AS at FROM search_keys WHERE ${conditions.join(" AND ")}
-     ORDER BY listedAt DESC, itemId DESC LIMIT ${PAGE_SIZE}`,
-    params,
-  )
+interface Found {
+  words: string[]
+  rows: (Cursor & { keys: string })[]
 }
 
-async function readMatchedFields(
+// SQLite limits a pattern's length, and a longer one would rule out no more.
+const SIEVE_LENGTH = 50
+
+/** GLOB passes over a row two to four times as fast as instr(), so it sieves by the longest word. */
+function sieveOf(words: string[]): string {
+  const longest = words.reduce((a, b) => (b.length > a.length ? b : a), "")
+  const start = [...longest].slice(0, SIEVE_LENGTH).join("")
+  return `*${start.replace(/[*?[]/g, "[$&]")}*`
+}
+
+/** The keys are stored in list order, so the scan ends as soon as it has a page. */
+async function findRows(
   sql: SqlReader,
   words: string[],
-  found: Cursor[],
-): Promise<Map<string, SearchField[]>> {
-  const rows = await sql.all<{ itemId: string } & Record<SearchField, number>>(
-    `WITH words AS (SELECT value AS word FROM json_each(?))
-     SELECT itemId, ${FIELD_FLAGS} FROM search_keys WHERE itemId IN ${JSON_LIST}`,
-    [JSON.stringify(words), JSON.stringify(found.map(({ id }) => id))],
+  { tagId, after }: Omit<SearchRequest, "query">,
+): Promise<Found> {
+  if (words.length === 0 && !tagId) return { words, rows: [] }
+  const rows = await sql.all<Found["rows"][number]>(
+    `WITH words AS MATERIALIZED (SELECT value AS word FROM json_each(?))
+     SELECT itemId AS id, listedAt AS at, keys
+     FROM ${tagId ? "item_tags CROSS JOIN search_keys USING (listedAt, itemId)" : "search_keys"}
+     WHERE keys GLOB ? AND NOT EXISTS (SELECT 1 FROM words WHERE NOT instr(keys, word))
+     ${tagId ? "AND tagId = ?" : ""} ${after ? "AND (listedAt, itemId) < (?, ?)" : ""}
+     ORDER BY listedAt DESC, itemId DESC LIMIT ${PAGE_SIZE}`,
+    [
+      JSON.stringify(words),
+      sieveOf(words),
+      ...(tagId ? [tagId] : []),
+      ...(after ? [after.at, after.id] : []),
+    ],
   )
-  return new Map(rows.map((row) => [row.itemId, SEARCH_FIELDS.filter((field) => row[field])]))
+  return { words, rows }
+}
+
+/** A half-typed kana is left out only when nothing holds the query as typed. */
+async function findPage(sql: SqlReader, { query, tagId, after }: SearchRequest): Promise<Found> {
+  const finished = withoutUnfinishedKana(query)
+  if (!finished) return findRows(sql, queryWords(query), { tagId, after })
+  // Asked from the top for every page, so that all pages answer the same query.
+  const shortened = await findRows(sql, queryWords(finished), { tagId })
+  if (shortened.rows.length === 0) return shortened
+  const asTyped = await findRows(sql, queryWords(query), { tagId })
+  const first = asTyped.rows.length > 0 ? asTyped : shortened
+  return after ? findRows(sql, first.words, { tagId, after }) : first
 }
 
 /** Items that hold every word of the query, newest first. */
@@ -63,18 +71,13 @@ export function searchItems(
   request: SearchRequest,
 ): Promise<Page<SearchHit>> {
   return db.read(async (sql) => {
-    let words = queryWords(request.query)
-    const finished = withoutUnfinishedKana(request.query)
-    // Asked from the top for every page, so that all pages answer the same query.
-    if (finished && (await findPositions(sql, words, { ...request, after: null })).length === 0) {
-      words = queryWords(finished)
-    }
-    const found = await findPositions(sql, words, request)
-    if (found.length === 0) return { entries: [], next: null }
-    const fields = await readMatchedFields(sql, words, found)
-    const { entries, next } = await readPage(sql, files, found)
+    const { words, rows } = await findPage(sql, request)
+    const { entries, next } = await readPage(sql, files, rows)
     return {
-      entries: entries.map((entry) => ({ ...entry, matchedFields: fields.get(entry.id) ?? [] })),
+      entries: entries.map((entry, index) => ({
+        ...entry,
+        matchedFields: fieldsHolding(rows[index]?.keys ?? "", words),
+      })),
       next,
     }
   })
