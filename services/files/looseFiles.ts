@@ -25,8 +25,14 @@ export async function removeLoose({ db, files }: Library, paths: readonly string
         JSON.stringify(paths),
       ]),
     )
-    for (const path of loose) await files.remove(path)
-    if (loose.length > 0) await db.write((sql) => unmarkLoose(sql, loose))
+    const removed: string[] = []
+    for (const path of loose) {
+      await files.remove(path).then(
+        () => removed.push(path),
+        () => undefined,
+      )
+    }
+    if (removed.length > 0) await db.write((sql) => unmarkLoose(sql, removed))
   } catch {}
 }
 

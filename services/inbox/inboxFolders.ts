@@ -15,6 +15,11 @@ export function inboxPath(...names: string[]): string {
   return [INBOX, ...names].join("/")
 }
 
+/** A folder's name tells its envelope even when a crash while removing it took the share.json. */
+export function idOfFolder(folder: string): string {
+  return folder.replace(/\..*/, "").toLowerCase()
+}
+
 async function listFolders(shareFiles: FileStore, parent: string): Promise<string[]> {
   return (await shareFiles.list(parent)).filter((name) => !name.startsWith("."))
 }
@@ -63,8 +68,8 @@ export async function removeAbandonedStaging({ shareFiles, now }: Mailbox): Prom
 }
 
 export function setAside({ shareFiles, newId }: Mailbox, folder: string): Promise<void> {
-  // A new name, since the same envelope may be there already. Its id is inside it.
-  return shareFiles.move(inboxPath(folder), `${SET_ASIDE}/${newId()}`)
+  // With a suffix, since the same envelope may be there already.
+  return shareFiles.move(inboxPath(folder), `${SET_ASIDE}/${idOfFolder(folder)}.${newId()}`)
 }
 
 export async function countSetAside({ shareFiles }: Mailbox): Promise<number> {
@@ -79,4 +84,12 @@ export async function returnSetAside({ shareFiles }: Mailbox): Promise<void> {
 
 export function discardSetAside({ shareFiles }: Mailbox): Promise<void> {
   return shareFiles.remove(SET_ASIDE)
+}
+
+/** Takes back an envelope that the app wrote itself, whether it still waits or was set aside. */
+export async function withdrawEnvelope({ shareFiles }: Mailbox, id: string): Promise<void> {
+  await shareFiles.remove(inboxPath(id))
+  for (const name of await listFolders(shareFiles, SET_ASIDE)) {
+    if (idOfFolder(name) === id.toLowerCase()) await shareFiles.remove(`${SET_ASIDE}/${name}`)
+  }
 }

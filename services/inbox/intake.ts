@@ -6,7 +6,7 @@ import { unmarkLoose, withLooseFiles } from "../files/looseFiles"
 import { storePhoto } from "../images/storePictures"
 import type { Library } from "../library"
 import { alreadyTaken, fileShares } from "./fileShares"
-import { inboxPath, listInbox, readEnvelope, setAside } from "./inboxFolders"
+import { idOfFolder, inboxPath, listInbox, readEnvelope, setAside } from "./inboxFolders"
 
 export interface IntakeProgress {
   photosDone: number
@@ -45,8 +45,7 @@ async function openInbox(library: Library): Promise<Delivery[]> {
     const reads = batch.map((folder) => readEnvelope(library.shareFiles, folder).catch(() => null))
     envelopes.push(...(await Promise.all(reads)))
   }
-  // A crash while removing can leave a folder without its share.json; its name still tells.
-  const ids = folders.map((folder, index) => envelopes[index]?.id ?? folder.toLowerCase())
+  const ids = folders.map((folder, index) => envelopes[index]?.id ?? idOfFolder(folder))
   const taken = await library.db.read((sql) => alreadyTaken(sql, ids))
 
   const deliveries = new Map<string, Delivery>()
@@ -143,13 +142,15 @@ export function takeInShares(
       photosDone++
       onProgress?.({ photosDone, photosInAll })
     }
-    for (const commit of inCommits(deliveries)) {
+    async function attempt(commit: Delivery[]): Promise<void> {
       try {
         report.photosLeftOut += await takeIn(library, commit, onPhoto)
       } catch {
-        report.stalled += commit.length
+        if (commit.length === 1) report.stalled++
+        else for (const delivery of commit) await attempt([delivery])
       }
     }
+    for (const commit of inCommits(deliveries)) await attempt(commit)
     return report
   })
 }
