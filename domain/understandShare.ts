@@ -46,8 +46,13 @@ export function understandShare(words: SharedWords): ShareContent {
   const url = urls.find(isWebLink) ?? firstLinkIn([...parts, title])
   const caption = (text: string): string => (url === null ? text : captionAround(text, url))
 
-  const sharedTitle = singleLine(caption(title))
-  const texts = parts.map(caption).filter((text) => text && singleLine(text) !== sharedTitle)
+  const captions = parts.map(caption)
+  const heading = singleLine(caption(title))
+  // Some apps deliver a note's whole text as its title too. It stays a text, with its lines.
+  const isNote = (text: string): boolean => url === null || text.includes("\n")
+  const repeats = captions.filter((text) => singleLine(text) === heading)
+  const sharedTitle = repeats.some(isNote) ? "" : heading
+  const texts = captions.filter((text) => text && singleLine(text) !== sharedTitle)
   return { url, sharedTitle: sharedTitle || null, text: [...new Set(texts)].join("\n") || null }
 }
 
