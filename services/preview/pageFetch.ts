@@ -1,20 +1,32 @@
-import { fetch } from "expo/fetch"
 import { getLocales } from "expo-localization"
+import { fetch } from "expo/fetch"
 
 import type { PageFetch } from "./pageFetchPort"
 
 // Sites that draw themselves with scripts send their metadata to agents that say they are bots.
 const USER_AGENT = "Mozilla/5.0 (compatible; SavedBot/1.0; link preview)"
+// A longer list tells sites more about the user than a preview needs.
+const MAX_LANGUAGES = 4
 
-export const pageFetch: PageFetch = (url, init) => {
+/** Such as "ja-JP,ja;q=0.9,en-US;q=0.8,en;q=0.7". */
+function acceptLanguage(): string {
+  const tags = getLocales().flatMap(({ languageTag, languageCode }) => [
+    // An extension holds preferences, such as the first day of the week, that are not a site's business.
+    languageTag.replace(/-[a-z]-.*/i, ""),
+    languageCode ?? [],
+  ])
+  return [...new Set(tags.flat())]
+    .slice(0, MAX_LANGUAGES)
+    .map((tag, rank) => (rank === 0 ? tag : `${tag};q=0.${10 - rank}`))
+    .join(",")
+}
+
+export const pageFetch: PageFetch = async (url, init) => {
   const headers = new Headers(init?.headers)
   headers.set("User-Agent", USER_AGENT)
-  headers.set(
-    "Accept-Language",
-    getLocales()
-      .map((locale) => locale.languageTag)
-      .join(","),
-  )
-  // Release builds refuse cleartext.
-  return fetch(url.replace(/^http:/i, "https:"), { ...init, headers, credentials: "omit" })
+  headers.set("Accept-Language", acceptLanguage())
+  // Release builds refuse cleartext. The parser also encodes Japanese hosts and paths.
+  const address = new URL(url)
+  address.protocol = "https:"
+  return fetch(address.href, { ...init, headers, credentials: "omit" })
 }
