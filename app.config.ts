@@ -60,6 +60,7 @@ const config: ExpoConfig = {
   plugins: [
     ["./plugins/withShareExtension", { appGroup: APP_GROUP, languages: LANGUAGES }],
     "./plugins/withAndroidPrivacy",
+    "./plugins/withOcrData",
     ["expo-localization", { supportedLocales: LANGUAGES }],
     [
       "expo-image-picker",
