@@ -1,0 +1,46 @@
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useRef, type ReactElement } from "react"
+import type { ItemSummary } from "@/domain/itemSummary"
+import type { PagedItems } from "@/hooks/queries/usePagedItems"
+import { spacing } from "@/theme/measures"
+import { useBottomClearance } from "../Screen"
+
+interface ItemListProps<Entry> {
+  pages: PagedItems<Entry>
+  renderRow(entry: Entry): ReactElement
+  header?: ReactElement | null
+  empty: ReactElement | null
+  /** Room for a floating button. */
+  extraBottom?: number
+}
+
+// A new save belongs at the top, in view.
+const NO_SCROLL_ANCHOR = { disabled: true }
+
+export function ItemList<Entry extends ItemSummary>(
+  props: ItemListProps<Entry>,
+): ReactElement | null {
+  const { pages, renderRow, header, empty, extraBottom = 0 } = props
+  const list = useRef<FlashListRef<Entry>>(null)
+  const paddingBottom = useBottomClearance() + extraBottom + spacing.md
+  useScrollToTop(list)
+
+  if (!pages.entries) return null
+  return (
+    <FlashList
+      ref={list}
+      data={pages.entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  )
+}

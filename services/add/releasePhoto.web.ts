@@ -1,0 +1,3 @@
+export async function releasePhoto(uri: string): Promise<void> {
+  URL.revokeObjectURL(uri)
+}
