@@ -1,6 +1,8 @@
 import type { IncomingMessage, ServerResponse } from "node:http"
+import { Readable } from "node:stream"
 import { text } from "node:stream/consumers"
 import { pipeline } from "node:stream/promises"
+import type { ReadableStream } from "node:stream/web"
 import { RELAY_HEADER, type RelayedReply } from "@/config/previewRelay"
 import { PREVIEW_USER_AGENT } from "@/config/userAgent"
 
@@ -35,5 +37,5 @@ export async function relay(request: IncomingMessage, response: ServerResponse):
     [RELAY_HEADER]: encodeURIComponent(JSON.stringify(describe(reply))),
   })
   response.flushHeaders()
-  await pipeline((reply.body ?? []) as AsyncIterable<Uint8Array>, response)
+  await pipeline(reply.body ? Readable.fromWeb(reply.body as ReadableStream) : [], response)
 }

@@ -31,8 +31,9 @@ function takeLock(name: string): Promise<void> {
 async function completePool(): Promise<void> {
   const root = await navigator.storage.getDirectory()
   const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true })
+  const names = (pool as unknown as { keys(): AsyncIterator<string> }).keys()
   let size = 0
-  for await (const _entry of pool as unknown as AsyncIterable<unknown>) size++
+  while (!(await names.next()).done) size++
   for (; size > 0 && size < POOL_SIZE; size++) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true })
   }
