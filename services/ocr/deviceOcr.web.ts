@@ -4,6 +4,7 @@ import type { OcrEngine } from "./ocrEngine"
 // Every path is the preview's own: left out, tesseract.js asks a CDN.
 const OWN_FILES = { workerPath: "/ocr/worker.min.js", corePath: "/ocr", langPath: "/ocr" }
 
+/** The same engine, data and settings as on Android, so that its tests speak for both. */
 export const deviceOcr: OcrEngine = {
   async read(imageUri) {
     const { createWorker, OEM, PSM } = await import("tesseract.js")

@@ -19,6 +19,7 @@ export function createOcrQueue({ db, files }: Library, engine: OcrEngine): OcrQu
   const inOrder = createSerialQueue()
   let paused = false
   let interrupted = false
+  let roundWaiting = false
 
   async function readImage(image: UnreadImage): Promise<void> {
     interrupted = paused
@@ -32,6 +33,7 @@ export function createOcrQueue({ db, files }: Library, engine: OcrEngine): OcrQu
   }
 
   async function readAll(): Promise<void> {
+    roundWaiting = false
     while (!paused) {
       const image = await db.write(takeNextImage)
       if (!image) return
@@ -41,6 +43,8 @@ export function createOcrQueue({ db, files }: Library, engine: OcrEngine): OcrQu
 
   function wake(): void {
     paused = false
+    if (roundWaiting) return
+    roundWaiting = true
     // When the database fails, as on a full disk, the image stays in line for the next wake.
     inOrder(readAll).catch(() => undefined)
   }
