@@ -22,7 +22,10 @@ export default defineConfig({
           exclude: ["node_modules", ".cache", ...BROWSER, ...NATIVE, ...BUNDLES, ...PHONE],
         },
       },
-      { extends: true, test: { name: "browser", include: BROWSER } },
+      {
+        extends: true,
+        test: { name: "browser", include: BROWSER, globalSetup: "e2e/support/globalSetup.ts" },
+      },
       { extends: true, test: { name: "native", include: NATIVE } },
       { extends: true, test: { name: "bundles", include: BUNDLES } },
     ],

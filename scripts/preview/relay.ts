@@ -34,6 +34,8 @@ export async function relay(request: IncomingMessage, response: ServerResponse):
   response.writeHead(200, {
     "content-type": "application/octet-stream",
     "cache-control": "no-store",
+    // To keep a connection, Chromium reads on for seconds after the page has stopped.
+    "connection": "close",
     [RELAY_HEADER]: encodeURIComponent(JSON.stringify(describe(reply))),
   })
   response.flushHeaders()
