@@ -17,6 +17,8 @@ const MAX_HEADER_BYTES = MAX_SHARE_CHARACTERS * 12 * 2
 const CONTENT_POLICY = [
   "default-src 'self' blob: data:",
   "script-src 'self' 'wasm-unsafe-eval'",
+  // Expo starts a worker from a blob when the page is isolated.
+  "worker-src 'self' blob:",
   "style-src 'self' 'unsafe-inline'",
   "object-src 'none'",
   "base-uri 'none'",
