@@ -2,7 +2,8 @@ import { maxTime } from "date-fns/constants"
 import { refuse } from "./archiveRefusal"
 import { storableText } from "./characters"
 
-// These stand in for yup, which takes longer over a large manifest than the rest of an import.
+// Not yup: over a large manifest it holds up the screen four times as long, and its strict mode
+// keeps unknown keys.
 
 /** Returns a clean copy of a value from a manifest, or refuses the import. */
 export type Field<Value> = (value: unknown) => Value

@@ -1,3 +1,4 @@
+import { utf8fromString } from "@exodus/bytes/utf8.js"
 import { MAX_MANIFEST_BYTES } from "@/config/limits"
 import { asArchived, isFolderName, MANIFEST_NAME } from "@/domain/archiveLayout"
 import { formatManifest } from "@/domain/archiveManifest"
@@ -11,6 +12,7 @@ import { readTags } from "../db/tagTable"
 import type { FileStore } from "../files/fileStore"
 import { takeInShares } from "../inbox/intake"
 import { SCRATCH_FOLDER, type Library } from "../library"
+import { createSerialQueue } from "../serialQueue"
 import type { ArchiveProgress, Archiver } from "./archiver"
 import { mapInSteps, trackProgress, type Steps } from "./progress"
 import { discard, hasRoom } from "./workspace"
@@ -66,23 +68,18 @@ async function writeArchive(
   zipPath: string,
   steps: Steps,
 ): Promise<ExportOutcome> {
-  const sizeOf = async (path: string): Promise<number> => (await files.stat(path))?.size ?? 0
   const { tags, items } = await db.read(async (sql) => ({
     tags: await readTags(sql),
     items: await readEveryItem(sql),
   }))
-  const manifest = formatManifest({ tags, items: items.map(asArchived) }, now())
-  // A character takes from one to three bytes; the file tells how many.
+  const manifest = utf8fromString(formatManifest({ tags, items: items.map(asArchived) }, now()))
   if (manifest.length > MAX_MANIFEST_BYTES) return { status: "refused", cause: "tooLarge" }
 
   const copies = items.flatMap(copiesOf)
-  const sizes = await mapInSteps(copies, steps(5, 10), ({ from }) => sizeOf(from))
-  const bytes = sizes.reduce((sum, size) => sum + size, manifest.length * 3)
+  const found = await mapInSteps(copies, steps(5, 10), ({ from }) => files.stat(from))
+  const bytes = found.reduce((sum, file) => sum + (file?.size ?? 0), manifest.length)
   if (!(await hasRoom(archiver, bytes))) return { status: "refused", cause: "noSpace" }
   await files.write(`${CONTENTS}/${MANIFEST_NAME}`, manifest)
-  if ((await sizeOf(`${CONTENTS}/${MANIFEST_NAME}`)) > MAX_MANIFEST_BYTES) {
-    return { status: "refused", cause: "tooLarge" }
-  }
   const copied = await mapInSteps(copies, steps(10, 50), (copy) => copyIfThere(files, copy))
 
   // Asked again, not doubled: on iOS a copy shares its original's space.
@@ -95,14 +92,12 @@ async function writeArchive(
   return { status: "exported", items: items.length, missingImages: missing.length }
 }
 
-/** Packs the whole library into one zip and hands it to the user. */
-export async function exportLibrary(
+async function packAndHandOver(
   library: Library,
   archiver: Archiver,
-  onProgress: (progress: ArchiveProgress) => void,
+  steps: Steps,
 ): Promise<ExportOutcome> {
   const { db, files, now } = library
-  const steps = trackProgress(onProgress)
   const zipPath = `${EXPORT_FOLDER}/Saved-${localDayOf(now())}.zip`
   let isInUse = false
   try {
@@ -122,4 +117,16 @@ export async function exportLibrary(
     // A zip that is in use stays until the next export or launch.
     if (!isInUse) await discard(files, EXPORT_FOLDER)
   }
+}
+
+// Exports share one folder. The library's own turn would keep shares out while the sheet is open.
+const oneAtATime = createSerialQueue()
+
+/** Packs the whole library into one zip and hands it to the user. */
+export function exportLibrary(
+  library: Library,
+  archiver: Archiver,
+  onProgress: (progress: ArchiveProgress) => void,
+): Promise<ExportOutcome> {
+  return oneAtATime(() => packAndHandOver(library, archiver, trackProgress(onProgress)))
 }
