@@ -37,6 +37,10 @@ test.each([
   expect(pages.map(({ scaledTo }) => `${scaledTo.width}x${scaledTo.height}`)).toEqual(stored)
 })
 
+test("a screenshot is still cut where the phone's decoder lands a pixel under the bounds", () => {
+  expect(boundsForPages({ width: 342, height: 2047 })?.height).toBeGreaterThan(7000)
+})
+
 test("a thumbnail's short side is 480, unless that makes it huge or larger than its picture", () => {
   expect(thumbnailSize({ width: 2048, height: 1536 })).toEqual({ width: 640, height: 480 })
   expect(thumbnailSize({ width: 2048, height: 256 })).toEqual({ width: 960, height: 120 })

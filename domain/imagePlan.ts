@@ -54,10 +54,10 @@ function isTall({ width, height }: Size): boolean {
 
 /**
  * Given an image as decoded within `STORED_BOUNDS`: the larger bounds to decode it within for
- * cutting into pages, or null when it is no tall screenshot or has lost no detail.
+ * cutting into pages, or null when it is no tall screenshot.
  */
 export function boundsForPages(fitted: Size): Size | null {
-  if (!isTall(fitted) || fitted.height < MAX_IMAGE_SIDE) return null
+  if (!isTall(fitted)) return null
   const heightAtBudget = Math.sqrt((MAX_TALL_PIXELS * fitted.height) / fitted.width)
   return { width: MAX_IMAGE_SIDE, height: Math.min(MAX_TALL_HEIGHT, Math.floor(heightAtBudget)) }
 }
