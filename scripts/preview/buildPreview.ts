@@ -19,8 +19,8 @@ export async function buildPreview(folder: string): Promise<void> {
   const stamp = createHash("sha256").update(sources.join("\n")).digest("hex")
   if ((await readFile(join(folder, STAMP), "utf8").catch(() => null)) === stamp) return
   await runExpo(["export", "--platform", "web", "--output-dir", folder], {
-    // A test runner sets NODE_ENV to its own value.
-    env: { ...OFFLINE_ENV, NODE_ENV: "production" },
+    // A test runner sets NODE_ENV to its own value, and headless mode warns that it skips the setup.
+    env: { ...OFFLINE_ENV, NODE_ENV: "production", EXPO_NO_WEB_SETUP: "0" },
     stdio: ["ignore", "ignore", "inherit"],
   })
   await writeFile(join(folder, STAMP), stamp)
