@@ -105,6 +105,11 @@ test("different values of an unknown parameter never share a key", () => {
   )
 })
 
+test("a pile of marks is kept whole", () => {
+  const pile = "\u0301\u0316".repeat(100_000)
+  expect(linkKey(`https://example.com/x${pile}`)).toHaveLength(`example.com/x${pile}`.length)
+})
+
 test("any text has a key", () => {
   const start = fc.constantFrom("", "https://", "https://example.com/", "https://youtu.be/%")
   fc.assert(

@@ -7,6 +7,8 @@ const TRACKING =
 const TRACKING_FRAGMENT = /^#(?:_=_|(?:utm_\w+|xtor|Echobox)=[^/]*)?$/
 /** Escaped, these differ from the bare sign: /a%2Fb is not /a/b. */
 const DELIMITER = /[%/?#&=+;]/
+/** Composed one at a time, since normalizing a long pile of marks takes quadratic time. */
+const ACCENTED = /.[\u0300-\u036f\u3099\u309a]{1,3}/g
 
 /**
  * Equal for two links to the same thing. A wrong match would swallow a save, so whatever is not
@@ -59,7 +61,7 @@ function unescaped(text: string): string {
       const character = percentDecoded(escape)
       return DELIMITER.test(character) ? escape.toUpperCase() : character
     })
-    .normalize("NFC")
+    .replace(ACCENTED, (letter) => letter.normalize("NFC"))
 }
 
 /** t=90, t=90s and t=1m30s are one moment of a video. */

@@ -19,7 +19,7 @@ const COUNTER = /^[年月日号回位選巻話章代歳人個]/
 const REMARK =
   "見[てたるまれ]|み[てた]|観[てたる]|読[んみむめ]|買[いうっお]|行[きくっこ]|いきた|いって|食べ|作[りっろ]|使[いっ]|" +
   "開[いきく]|気にな|欲し|ほし|好き|良[いさか]|いい|よさ|おすすめ|オススメ|お勧め|どう|いかが|ご覧|ご確認|参照|参考|" +
-  "確認|チェック|クリック|タップ|アクセス|予約|注文|購入|検索|保存|シェア|あ[りるっ]|載|お願い|すご|かわい|可愛|" +
+  "確認|チェック|クリック|タップ|アクセス|予約|注文|購入|検索|保存|シェア|あ[りるっ]|載|お願い|すご|やば|素敵|かわい|可愛|" +
   "美味し|おいし|面白|おもしろ|便利|最高|詳し|して|した"
 /** The end of a sentence, wherever it starts. */
 const SENTENCE_END = new RegExp(
@@ -28,9 +28,10 @@ const SENTENCE_END = new RegExp(
 /** Outside an article's name, these are grammar too. が also joins names, as in 自由が丘. */
 const LOOSE_PARTICLE =
   /を|(?<=[^ぁ-ゖ])(?:[がはにでへも]$|から$|より$|など$|って|が[ぁ-ゖ]|の(?:件|ページ|記事|リンク|サイト|こと|やつ|ほう))/
+const OBJECT_OF_VERB = /を(?:.{0,12}(?:た|て|たい|ます|ください|下さい|行く))?$/
 /** A part that opens like this is all prose, whereas はてな and となりのトトロ are names. */
 const PROSE_OPENING =
-  /^(?:を|(?:[がはにでとのもへや]|から|より|まで|など|とか)(?![ぁ-ゖー])|って|[こそあ]れ|この|ここ(?!ろ)|こちら|あとで|後で|見て|みて|[のと][おごこそあ]|[ｗ笑]+$)/
+  /^(?:を|(?:[がはにでとのもへや]|から|より|まで|など|とか)(?![ぁ-ゖー])|って|なん[だで]|だ[とけか]|は[こそあ][れちの]|[こそあ]れ|この|ここ(?!ろ)|こちら|あとで|後で|見て|みて|[のと][おごこそあ]|[ｗ笑]+$)/
 const WHOLE_REMARK = new RegExp(`^(?:${REMARK})[ぁ-ゖー〜!]*$`)
 const TAG_FOLDER = /\/(?:(?:hash)?tags?|search|categor(?:y|ies)|keywords?)\/$/
 
@@ -89,7 +90,7 @@ function isLetterWord(before: string, words: string): boolean {
 
 function remarkStart(words: string, isArticle: boolean): number {
   // Names hold を and end in particles too: 時をかける少女, 君の名は.
-  const signs = [SENTENCE_END, isArticle ? /を$/ : LOOSE_PARTICLE, /[,!;]|(?<!_)\(/]
+  const signs = [SENTENCE_END, isArticle ? OBJECT_OF_VERB : LOOSE_PARTICLE, /[,!;]|(?<!_)\(/]
   const starts = signs.map((sign) => words.search(sign)).filter((start) => start >= 0)
   return starts.length > 0 ? Math.min(...starts) : -1
 }
