@@ -44,6 +44,11 @@ test.each([
     "metadata that names only the site",
     page("Shop", LOGIN_FORM, og("title", "Shop") + og("site_name", "Shop")),
   ],
+  [
+    "a login under the site's usual metadata",
+    page("Sign in", LOGIN_FORM, allTags("Shop for less")),
+  ],
+  ["a captcha with metadata", page("", CAPTCHA, allTags("Security check"))],
   ["a Japanese login", page("ログイン｜みなと商店", LOGIN_FORM)],
   ["an age check", page("年齢認証 - みなと商店", "<a href=/>はい</a>")],
   [

@@ -2,7 +2,8 @@ import { percentDecoded } from "../../domain/webLink.ts"
 import { isGateAddress, isGateTitle, isSignInTitle } from "./gateWords.ts"
 import type { PageFacts } from "./pageScanner.ts"
 
-const CONTENT_TYPE = /article|video|music|product|book|recipe/i
+/** Values of og:type that only a real piece of content has. */
+const WORK_TYPE = /article|video|music|product|book|recipe/i
 
 /**
  * Whether a page is a login, consent or bot check in place of what was asked for. Real pages have
@@ -14,19 +15,19 @@ export function isWall(page: PageFacts, asked: URL, reached: URL): boolean {
   const sharedTitle = ogTitle ?? twitterTitle
   const title = sharedTitle ?? documentTitle ?? ""
   const namesOnlySite = isSiteName(title, siteName, reached)
-  // Login pages carry sharing metadata; robot checks do not.
+  // Login pages often carry sharing metadata, and robot checks seldom do.
   const isDescribed = sharedTitle !== undefined && !namesOnlySite && !isSignInTitle(sharedTitle)
 
   const atGate = isGateAddress(reached)
-  if (atGate && !isGateAddress(asked)) return !(isDescribed && CONTENT_TYPE.test(type))
-  if (isDescribed) return false
+  if (atGate && !isGateAddress(asked)) return !(isDescribed && WORK_TYPE.test(type))
 
   const asks = signs.has("password") || signs.has("challenge") || signs.has("consent")
   const hasContent = signs.has("content")
   const callsItselfGate = isGateTitle(title) || isGateTitle(documentTitle ?? "")
+  if (isDescribed) return callsItselfGate && asks && !hasContent && !WORK_TYPE.test(type)
   if (atGate) return asks || callsItselfGate || !hasContent
   if (callsItselfGate) {
-    if (CONTENT_TYPE.test(type) || isSubjectOf(title, reached)) return false
+    if (WORK_TYPE.test(type) || isSubjectOf(title, reached)) return false
     return asks || !hasContent
   }
 

@@ -82,7 +82,7 @@ export function createPageScanner(pageUrl: string): PageScanner {
 
   function planStop(): void {
     const { ogTitle, twitterTitle, documentTitle, siteName, ogImage } = fields
-    if (ogTitle && siteName && ogImage && !isGateTitle(ogTitle)) {
+    if (ogTitle && siteName && ogImage && ![ogTitle, documentTitle ?? ""].some(isGateTitle)) {
       stopAt = parser.endIndex
       parser.pause()
     } else if (head === "ended" && (ogTitle ?? twitterTitle ?? documentTitle)) {
