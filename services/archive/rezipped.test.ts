@@ -33,6 +33,12 @@ test.each(
       "バックアップ\\images\\": FOLDER,
       "バックアップ\\images\\Thumbs.db": JUNK,
     }),
+    "by Japanese Windows, which writes names in Shift_JIS": (zip) => {
+      const newFolder = Buffer.from("905682b582a283748348838b835f815b", "hex").toString("latin1")
+      const standIn = "?".repeat(newFolder.length)
+      const wrapped = Buffer.from(renaming((name) => `${standIn}/${name}`)(zip))
+      return Buffer.from(wrapped.toString("latin1").replaceAll(standIn, newFolder), "latin1")
+    },
     "inside two folders": renaming((name) => `100% mine/#1 copy?/${name}`),
     "by tar": renaming((name) => `./${name}`, { "./": FOLDER }),
     "by Dropbox": renaming((name) => name, { "/": FOLDER }),
