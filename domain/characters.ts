@@ -24,5 +24,5 @@ export function storableText(text: string): string {
 }
 
 export function singleLine(text: string): string {
-  return text.replace(/[ \t\r\n]+/g, " ").trim()
+  return text.replace(/[ \t-\r\u2028\u2029]+/g, " ").trim()
 }

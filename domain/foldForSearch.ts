@@ -23,6 +23,8 @@ export function foldForSearch(text: string): string {
       .replace(/[゛゜]/g, (mark) => (mark === "゛" ? "\u3099" : "\u309A"))
       .normalize("NFKD")
       .toLowerCase()
+      // What is left of a Turkish İ.
+      .replace(/i\u0307/g, "i")
       .replace(/[ァ-ヶヽ]/g, (kana) =>
         String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
       )

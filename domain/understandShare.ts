@@ -9,6 +9,8 @@ export type ShareContent = Pick<Item, "url" | "sharedTitle" | "text">
 
 const BRACKET_PAIRS = ["()", "（）", "「」", "『』", "【】", "[]", "<>", "“”", '""']
 const ONLY_PUNCTUATION = /^[\s.,:;!?|()\-–—。、：！？・]*$/
+// As in "Title - link" and "Title | link".
+const LEADING_UP_TO_LINK = / [-–—|] $/
 
 function tidy(text: string): string {
   return storableText(text).replace(/\r\n?/g, "\n").trim()
@@ -22,7 +24,7 @@ function captionAround(text: string, url: string): string {
   if (start < 0) return text
   const end = start + link.length
   const bracket = BRACKET_PAIRS.includes(text.charAt(start - 1) + text.charAt(end)) ? 1 : 0
-  const before = text.slice(0, start - bracket)
+  const before = text.slice(0, start - bracket).replace(LEADING_UP_TO_LINK, " ")
   const after = text.slice(end + bracket)
   const gap = before.slice(before.trimEnd().length) + after.slice(0, after.search(/\S|$/))
   return [before.trimEnd(), after.trimStart()]

@@ -36,7 +36,7 @@ export function saveTag(
 ): Promise<TagOutcome> {
   const name = singleLine(storableText(draft.name))
   return withPro(library, async (sql, tags) => {
-    if (name === "") return "nameMissing"
+    if (foldForSearch(name).trim() === "") return "nameMissing"
     if (!fitsLength(name, MAX_TAG_NAME_LENGTH)) return "nameTooLong"
     const old = tags.find((tag) => tag.id === draft.id)
     // An untouched built-in name goes on following the language.
