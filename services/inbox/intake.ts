@@ -1,12 +1,11 @@
-import { MAX_PHOTO_BYTES } from "@/config/limits"
 import { refusalOf, type Envelope } from "@/domain/envelope"
-import { folderOf, type ImageAsset, type Picture } from "@/domain/item"
+import { folderOf, type ImageAsset } from "@/domain/item"
 import { inBatches } from "../db/statements"
 import { unmarkLoose, withLooseFiles } from "../files/looseFiles"
-import { storePhoto } from "../images/storePictures"
 import type { Library } from "../library"
 import { alreadyTaken, fileShares } from "./fileShares"
 import { idOfFolder, inboxPath, listInbox, readEnvelope, setAside } from "./inboxFolders"
+import { storeSharedPhoto } from "./sharedPhoto"
 
 export interface IntakeProgress {
   photosDone: number
@@ -72,12 +71,6 @@ function inCommits(deliveries: Delivery[]): Delivery[][] {
     } else commits.push([delivery])
   }
   return commits
-}
-
-async function storeSharedPhoto(library: Library, path: string, into: string): Promise<Picture[]> {
-  const file = await library.shareFiles.stat(path)
-  if (!file || file.size > MAX_PHOTO_BYTES) return []
-  return (await storePhoto(library, await library.shareFiles.uri(path), into)) ?? []
 }
 
 /** Returns how many photos were left out, or null when nothing at all could be read. */

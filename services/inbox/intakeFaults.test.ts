@@ -52,10 +52,12 @@ class Phone {
 
   /** After an undisturbed launch, checks what became of the shares and empties the library. */
   async settle(shares) {
-    this.hasLaunched = false
+    const { library, root, shareRoot } = this.app
+    await tidyAtLaunch(library)
+    this.hasLaunched = true
+    expect(filesUnder(join(root, "files"))).toEqual(pathsOwnedBy(await allItems(library)))
     // The second intake clears a copy that had to wait for the first one's receipt.
     await this.open(null, 2)
-    const { library, root, shareRoot } = this.app
     const items = await allItems(library)
     const whole = shares.filter(({ damage }) => !damage)
 
