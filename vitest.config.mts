@@ -24,7 +24,16 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: "browser", include: BROWSER, globalSetup: "e2e/support/globalSetup.ts" },
+        test: {
+          name: "browser",
+          include: BROWSER,
+          globalSetup: "e2e/support/globalSetup.ts",
+          // Each worker drives a Chromium of several processes.
+          maxWorkers: 2,
+          // Projects that differ in their worker count may not run at the same time.
+          sequence: { groupOrder: 1 },
+          expect: { poll: { timeout: 20_000 } },
+        },
       },
       { extends: true, test: { name: "native", include: NATIVE } },
       { extends: true, test: { name: "bundles", include: BUNDLES } },
