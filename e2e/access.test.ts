@@ -26,7 +26,7 @@ test.each(["light", "dark"] as const)(
 )
 
 test.each(["en-US", "ja-JP"])(
-  "at 320 px with 200%% text, nothing is cut off in %s",
+  "at 320 px with text at twice its size, nothing is cut off in %s",
   async (locale) => {
     const user = await newUser({ locale, viewport: { width: 320, height: 640 } })
     await user.context.addInitScript(() =>

@@ -48,6 +48,12 @@ export function cutOffText(page: Page, content: RegExp): Promise<string[]> {
     function problemOf(node: Node): string | null {
       const holder = node.parentElement
       const own = getComputedStyle(holder)
+      if (holder instanceof HTMLTextAreaElement) {
+        const fits = holder.scrollHeight <= holder.clientHeight + 1
+        return fits && holder.getBoundingClientRect().right <= innerWidth
+          ? null
+          : "cut in its field"
+      }
       if (own.textOverflow === "ellipsis" || own.webkitLineClamp !== "none") {
         const isShortened =
           holder.scrollWidth > holder.clientWidth + 1 ||
