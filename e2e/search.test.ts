@@ -1,3 +1,4 @@
+import { stillness } from "./support/inspect"
 import { expectRows, row, textsOf } from "./support/lists"
 import { bringSaves, notes } from "./support/saves"
 import { getPro, goBack, openItem, openTab, search, share } from "./support/steps"
@@ -100,6 +101,8 @@ async function scrollThrough(user: User): Promise<string[]> {
   await expect
     .poll(
       async () => {
+        // A recycled row takes its new text a frame before its place is settled.
+        await stillness(user.page)
         for (const text of await textsOf(user, "item-row")) passed.add(/Note \d+/.exec(text)[0])
         await user.page.mouse.wheel(0, 600)
         return passed.has("Note 01")
