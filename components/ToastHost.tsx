@@ -8,15 +8,17 @@ import { MAX_PAGE_WIDTH, radius, spacing } from "@/theme/measures"
 import { Tappable } from "./Tappable"
 import { Text } from "./Text"
 
-const SHOWN_MS = 4000
-const SHOWN_WITH_UNDO_MS = 8000
+/** Long enough to read it, or to reach Undo. */
+function shownMs({ message, undo }: Toast): number {
+  return undo ? 8000 : 2500 + 60 * message.length
+}
 
 function useToastLife(toast: Toast | null): void {
   useEffect(() => {
     if (!toast) return
     // Android and browsers read the live region; iOS has none.
     if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(toast.message)
-    const timer = setTimeout(hideToast, toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS)
+    const timer = setTimeout(hideToast, shownMs(toast))
     return () => clearTimeout(timer)
   }, [toast])
 }

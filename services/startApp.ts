@@ -37,7 +37,7 @@ export interface RunningApp {
 }
 
 /** For work that the next change, foreground or launch tries again anyway. */
-function inBackground(work: Promise<unknown>): void {
+function unattended(work: Promise<unknown>): void {
   work.catch(() => undefined)
 }
 
@@ -58,7 +58,7 @@ export async function startApp(device: Device, observer: AppObserver): Promise<R
   const previews = createPreviewQueue(library, device.fetch)
   const ocr = createOcrQueue(library, device.ocrEngine)
   const review = createWeeklyReview(library, device.notifier, observer.reviewWording)
-  let isInForeground = false
+  let isInForeground = true
 
   async function takeIn(onPhotos?: () => void): Promise<IntakeReport> {
     const report = await takeInShares(library, (progress) => {
@@ -66,24 +66,24 @@ export async function startApp(device: Device, observer: AppObserver): Promise<R
       onPhotos?.()
     }).catch((): IntakeReport => ({ photosLeftOut: 0, stalled: 1 }))
     observer.onIntakeEnd({ ...report, setAside: await countSetAside(library).catch(() => 0) })
-    inBackground(previews.fetchWaiting())
+    if (isInForeground) unattended(previews.fetchWaiting())
     return report
   }
 
   function followData(): void {
     if (isInForeground) ocr.wake()
-    inBackground(review.replan().then((plan) => plan === "planned" || observer.onReviewBlocked()))
+    unattended(review.replan().then((plan) => plan === "planned" || observer.onReviewBlocked()))
   }
 
   function resume(): void {
     isInForeground = true
     followData()
-    inBackground(checkPro(library, device.billing))
+    unattended(checkPro(library, device.billing))
   }
 
   await new Promise<unknown>((showHome) => void takeIn(() => showHome(null)).then(showHome))
   library.db.onChange(followData)
-  device.billing.onChange(() => inBackground(checkPro(library, device.billing)))
+  device.billing.onChange(() => unattended(checkPro(library, device.billing)))
   resume()
 
   return {
@@ -94,12 +94,14 @@ export async function startApp(device: Device, observer: AppObserver): Promise<R
     review,
     takeIn: () => takeIn(),
     enterForeground() {
-      inBackground(takeIn())
       resume()
+      unattended(takeIn())
     },
     enterBackground() {
       isInForeground = false
       ocr.pause()
+      // A fetch in a suspended app would wake up past its time limit, and count as failed.
+      previews.stop()
     },
   }
 }

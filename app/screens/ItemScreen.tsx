@@ -59,10 +59,10 @@ export function ItemScreen(props: NativeStackScreenProps<StackRoutes, "Item">): 
       <MemoField item={item} />
       <TagSection item={item} />
       {isGift(item) && (
-        <Section title={t("item.gift")}>
+        <>
           <GiftField item={item} field="recipientNickname" />
           <GiftField item={item} field="budgetMemo" />
-        </Section>
+        </>
       )}
       <ReadTextSection item={item} />
       <Button

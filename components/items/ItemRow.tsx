@@ -2,7 +2,7 @@ import { Image, type ImageStyle } from "expo-image"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
-import { singleLine } from "@/domain/characters"
+import { captionOf } from "@/domain/caption"
 import type { ItemSummary } from "@/domain/itemSummary"
 import { siteOf } from "@/domain/title"
 import { shownDate, shownTitle } from "@/i18n/wording"
@@ -25,7 +25,7 @@ export function ItemRow({ item, note, onPress, children }: ItemRowProps): ReactE
   const { t } = useTranslation()
   const title = shownTitle(t, item)
   const site = siteOf(item)
-  const caption = singleLine(item.text ?? "")
+  const caption = captionOf(item)
   const facts = [
     site !== title && site,
     item.imageCount > 0 && t("item.photos", { count: item.imageCount }),
@@ -41,11 +41,9 @@ export function ItemRow({ item, note, onPress, children }: ItemRowProps): ReactE
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        {caption !== "" && caption !== title && (
+        {caption && (
           <Text variant="small" ink="textDim" numberOfLines={2}>
-            {caption.startsWith(title) && !item.url && !item.title
-              ? `…${caption.slice(title.length)}`
-              : caption}
+            {caption}
           </Text>
         )}
         {item.tagIds.length > 0 && <TagBadges item={item} />}

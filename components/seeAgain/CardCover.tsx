@@ -1,7 +1,7 @@
 import { Image, type ImageStyle } from "expo-image"
 import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 import { View, type TextStyle, type ViewStyle } from "react-native"
-import { singleLine } from "@/domain/characters"
 import type { ItemSummary } from "@/domain/itemSummary"
 import { siteOf } from "@/domain/title"
 import { useLook } from "@/theme/look"
@@ -9,8 +9,9 @@ import { spacing } from "@/theme/measures"
 import { Icon } from "../Icon"
 import { Text } from "../Text"
 
-/** The picture, or for a save without one, its site or its words on a colour of its own. */
+/** The picture, or for a save without one, where it is from on a colour of its own. */
 export function CardCover({ item }: { item: ItemSummary }): ReactElement {
+  const { t } = useTranslation()
   const { colors } = useLook()
   const backgroundColor = colors.covers[parseInt(item.id.slice(-2), 16) % colors.covers.length]
   const site = siteOf(item)
@@ -28,10 +29,10 @@ export function CardCover({ item }: { item: ItemSummary }): ReactElement {
   return (
     <View aria-hidden style={[$cover, { backgroundColor }]}>
       <View style={$mark}>
-        <Icon name={site ? "globe-outline" : "chatbox-ellipses-outline"} size={112} ink="text" />
+        <Icon name={site ? "globe-outline" : "reader-outline"} size={112} ink="text" />
       </View>
-      <Text variant={site ? "subheading" : "small"} numberOfLines={site ? 2 : 3} style={$words}>
-        {site ?? singleLine(item.text ?? "")}
+      <Text variant="subheading" numberOfLines={2} style={$words}>
+        {site ?? t("seeAgain.note")}
       </Text>
     </View>
   )

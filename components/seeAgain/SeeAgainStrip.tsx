@@ -1,10 +1,10 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, type ViewStyle } from "react-native"
+import { useWindowDimensions, View, type TextStyle, type ViewStyle } from "react-native"
 import Animated, { FadeOut, LinearTransition, ReduceMotion } from "react-native-reanimated"
 import type { ShownSet } from "@/hooks/queries/useTodaysSet"
 import { MAX_PAGE_WIDTH, spacing } from "@/theme/measures"
-import { Notice } from "../Notice"
+import { Icon } from "../Icon"
 import { Strip } from "../Strip"
 import { Text } from "../Text"
 import { SeeAgainCard } from "./SeeAgainCard"
@@ -19,10 +19,17 @@ export function SeeAgainStrip({ set }: { set: ShownSet }): ReactElement {
   const width = set.cards.length > 1 ? Math.min(column - spacing.lg, 264) : column
 
   if (set.cards.length === 0) {
-    return set.finished ? (
-      <Notice icon="checkmark-done-outline" message={t("seeAgain.finished")} />
-    ) : (
-      <Notice icon="time-outline" message={t("seeAgain.notYet")} />
+    return (
+      <View style={$quietLine}>
+        {set.finished ? (
+          <Icon name="checkmark-circle" size={18} ink="done" />
+        ) : (
+          <Icon name="time-outline" size={18} />
+        )}
+        <Text variant="small" ink="textDim" style={$quietWords}>
+          {t(set.finished ? "seeAgain.finished" : "seeAgain.notYet")}
+        </Text>
+      </View>
     )
   }
   return (
@@ -47,3 +54,7 @@ export function SeeAgainStrip({ set }: { set: ShownSet }): ReactElement {
 }
 
 const $section: ViewStyle = { gap: spacing.sm }
+
+const $quietLine: ViewStyle = { flexDirection: "row", alignItems: "center", gap: spacing.xs }
+
+const $quietWords: TextStyle = { flex: 1 }

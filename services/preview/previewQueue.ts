@@ -16,6 +16,8 @@ const FETCHES_AT_A_TIME = 4
 export interface PreviewQueue {
   /** Starts on every link that waits for its preview, newest first. Resolves when all were tried. */
   fetchWaiting(): Promise<void>
+  /** Ends queued and running fetches. Their links go on waiting. */
+  stop(): void
   refresh(itemId: string): Promise<void>
   /** Turning off stops queued and running fetches. Turning on fetches nothing by itself. */
   setEnabled(enabled: boolean): Promise<void>
@@ -63,49 +65,63 @@ async function loadPreview(
   await update(() => ({ previewState: "ok" }))
 }
 
-export function createPreviewQueue(library: Library, fetch: PageFetch): PreviewQueue {
-  const running = new Set<string>()
-  const workers = new Set<Promise<void>>()
-  let waiting: string[] = []
-  let switchOff = new AbortController()
+/** The fetches since the queue was last stopped. */
+interface Round {
+  stop: AbortController
+  waiting: string[]
+  running: Set<string>
+  workers: Set<Promise<void>>
+}
 
-  async function work(): Promise<void> {
-    for (let id = waiting.pop(); id !== undefined; id = waiting.pop()) {
-      if (running.has(id)) continue
-      running.add(id)
+function newRound(): Round {
+  return { stop: new AbortController(), waiting: [], running: new Set(), workers: new Set() }
+}
+
+export function createPreviewQueue(library: Library, fetch: PageFetch): PreviewQueue {
+  let current = newRound()
+
+  async function work(round: Round): Promise<void> {
+    const { signal } = round.stop
+    for (let id = round.waiting.pop(); id && !signal.aborted; id = round.waiting.pop()) {
+      if (round.running.has(id)) continue
+      round.running.add(id)
       // A preview that cannot be stored stays pending, like one that could not be fetched.
-      await loadPreview(library, fetch, id, switchOff.signal).catch(() => undefined)
-      running.delete(id)
+      await loadPreview(library, fetch, id, signal).catch(() => undefined)
+      round.running.delete(id)
     }
   }
 
   async function fetchWaiting(): Promise<void> {
-    waiting = await library.db.write(waitingIds)
-    while (workers.size < FETCHES_AT_A_TIME && waiting.length > 0) {
-      const worker: Promise<void> = work().finally(() => workers.delete(worker))
+    const round = current
+    const { workers } = round
+    round.waiting = await library.db.write(waitingIds)
+    for (let free = FETCHES_AT_A_TIME - workers.size; free > 0; free--) {
+      const worker: Promise<void> = work(round).finally(() => workers.delete(worker))
       workers.add(worker)
     }
     await Promise.all(workers)
   }
 
+  function stop(): void {
+    current.stop.abort()
+    current = newRound()
+  }
+
   return {
     fetchWaiting,
+    stop,
     async refresh(itemId) {
       await library.db.write((sql) =>
         changeItems(sql, [itemId], (item) => ({ ...item, previewState: "pending" })),
       )
       await fetchWaiting()
     },
-    async setEnabled(enabled) {
-      if (!enabled) switchOff.abort()
-      try {
-        await library.db.write(async (sql) => {
-          await writeSettings(sql, { linkPreview: enabled })
-          if (!enabled) await markPendingOff(sql)
-        })
-      } finally {
-        if (switchOff.signal.aborted) switchOff = new AbortController()
-      }
+    setEnabled(enabled) {
+      if (!enabled) stop()
+      return library.db.write(async (sql) => {
+        await writeSettings(sql, { linkPreview: enabled })
+        if (!enabled) await markPendingOff(sql)
+      })
     },
   }
 }
