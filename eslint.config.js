@@ -27,7 +27,15 @@ const missing = { message: "Hermes, the phone's JavaScript engine, lacks this." 
 const notInHermes = [
   ...["toSorted", "transferToFixedLength"].map((property) => ({ property, ...missing })),
   ...["isWellFormed", "toWellFormed"].map((property) => ({ property, ...missing })),
-  ...["union", "intersection", "difference", "isSubsetOf"].map((property) => ({
+  ...[
+    "union",
+    "intersection",
+    "difference",
+    "isSubsetOf",
+    "isSupersetOf",
+    "isDisjointFrom",
+    "symmetricDifference",
+  ].map((property) => ({
     property,
     ...missing,
   })),

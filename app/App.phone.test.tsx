@@ -130,7 +130,14 @@ describe("the Add sheet", () => {
     if (isAndroid) system.whilePicking = () => whileAway(() => {})
     await launch()
     await tap("Add")
+    const [sheet] = screen.container.queryAll(({ type }) => type === "Modal")
+    const { onDismiss } = sheet.props
     await tap(/^Pick photos/)
+    if (!isAndroid) {
+      // iOS opens the picker only once the sheet has gone, which the preset's Modal never reports.
+      expect(screen.queryByText("Pick photos")).toBeNull()
+      await act(onDismiss)
+    }
     await screen.findByRole("button", { name: "Picture 1 of 2" })
     const copies = join(phoneFolders.cache, "ImagePicker")
     expect(existsSync(copies) ? readdirSync(copies) : []).toEqual([])

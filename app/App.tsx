@@ -1,15 +1,15 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet"
 import { QueryClientProvider } from "@tanstack/react-query"
 import { useFonts } from "expo-font"
 import { hide as hideSplash } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, type ReactElement } from "react"
-import { Platform, type ViewStyle } from "react-native"
+import type { ViewStyle } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { CrashGuard } from "@/components/CrashGuard"
 import { iconFontFiles } from "@/components/Icon"
+import { QuestionSheet } from "@/components/QuestionSheet"
 import { ToastHost } from "@/components/ToastHost"
 import { TroubleScreen } from "@/components/TroubleScreen"
 import { useLiveQueryClient } from "@/hooks/queries/useLiveQueryClient"
@@ -24,9 +24,8 @@ function Running({ app }: { app: RunningApp }): ReactElement {
   return (
     <RunningAppContext value={app}>
       <QueryClientProvider client={useLiveQueryClient(app)}>
-        <ActionSheetProvider useNativeDriver={Platform.OS !== "web"}>
-          <Navigator />
-        </ActionSheetProvider>
+        <Navigator />
+        <QuestionSheet />
       </QueryClientProvider>
     </RunningAppContext>
   )

@@ -31,7 +31,7 @@ export function BackHeader({ title, children }: TitledProps): ReactElement {
         label={t("common.back")}
         onPress={() => routes.goBack()}
       />
-      <Text variant="subheading" role="heading" numberOfLines={2} style={$title}>
+      <Text variant="subheading" role="heading" style={$title}>
         {title}
       </Text>
       {children}

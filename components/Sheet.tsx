@@ -1,20 +1,20 @@
 import type { ReactElement, ReactNode } from "react"
-import { useTranslation } from "react-i18next"
-import { Modal, Pressable, ScrollView, View, type TextStyle, type ViewStyle } from "react-native"
+import { Modal, Pressable, ScrollView, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useLook, type Painted } from "@/theme/look"
 import { MAX_PAGE_WIDTH, spacing } from "@/theme/measures"
-import { IconButton } from "./IconButton"
-import { Text } from "./Text"
 
 interface SheetProps {
-  title: string
+  /** Names it for screen readers. */
+  label: string
   onClose(): void
+  isHidden?: boolean
+  /** Once it has faded out after `isHidden`, on iOS. */
+  onHidden?(): void
   children: ReactNode
 }
 
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
-  const { t } = useTranslation()
+export function Sheet({ label, onClose, isHidden, onHidden, children }: SheetProps): ReactElement {
   const { paint } = useLook()
   const { bottom } = useSafeAreaInsets()
   return (
@@ -23,17 +23,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
+      aria-label={label}
+      visible={!isHidden}
+      onDismiss={onHidden}
       onRequestClose={onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={paint($scrim)} />
       <View style={paint($sheet)} onAccessibilityEscape={onClose}>
-        <View style={$bar}>
-          <Text variant="subheading" role="heading" style={$title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-        </View>
         <ScrollView contentContainerStyle={[$content, { paddingBottom: bottom + spacing.lg }]}>
           {children}
         </ScrollView>
@@ -59,13 +55,8 @@ const $sheet: Painted<ViewStyle> = (colors) => ({
   backgroundColor: colors.page,
 })
 
-const $bar: ViewStyle = {
-  flexDirection: "row",
-  alignItems: "center",
-  padding: spacing.sm,
-  paddingStart: spacing.lg,
+const $content: ViewStyle = {
+  gap: spacing.sm,
+  paddingTop: spacing.md,
+  paddingHorizontal: spacing.lg,
 }
-
-const $title: TextStyle = { flex: 1 }
-
-const $content: ViewStyle = { gap: spacing.md, paddingHorizontal: spacing.lg }

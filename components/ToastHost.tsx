@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo, Platform, View, type TextStyle, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
 import { attempt, hideToast, useToastStore, type Toast } from "@/stores/toastStore"
 import { useLook, type Painted } from "@/theme/look"
 import { MAX_PAGE_WIDTH, radius, spacing } from "@/theme/measures"
@@ -26,7 +27,10 @@ function useToastLife(toast: Toast | null): void {
 export function ToastHost(): ReactElement {
   const { t } = useTranslation()
   const { paint } = useLook()
-  const { bottom } = useSafeAreaInsets()
+  const bottom = Math.max(
+    useSafeAreaInsets().bottom + ABOVE_ADD_BUTTON,
+    useKeyboardHeight() + spacing.md,
+  )
   const toast = useToastStore((state) => state.toast)
   useToastLife(toast)
 
@@ -36,7 +40,7 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <View aria-live="polite" style={[$host, { bottom: bottom + ABOVE_ADD_BUTTON }]}>
+    <View aria-live="polite" style={[$host, { bottom }]}>
       {toast && (
         <View testID="toast" style={[paint($toast), !toast.undo && $untouchable]}>
           <Text variant="small" ink="onAccent" style={$message}>

@@ -70,3 +70,7 @@ test("any part of a text is found in it, in whichever script, width and case it 
   })
   fc.assert(property, { seed: 3, numRuns: 1000 })
 })
+
+test("a pile of combining marks is cut to thirty", () => {
+  expect(foldForSearch(`x${"\u0301\u0316".repeat(50_000)}y`)).toHaveLength(32)
+})

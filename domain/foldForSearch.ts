@@ -14,6 +14,9 @@ const LOOKALIKES: Record<string, string> = {
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u2060\uFE00-\uFE0F\uFEFF]|\uDB40[\uDD00-\uDDEF]/g
 
+// No script piles up more, and normalizing a longer pile takes quadratic time.
+const PILED_MARKS = /([\p{M}\uFF9E\uFF9F]{30})[\p{M}\uFF9E\uFF9F]+/gu
+
 /** Makes text blind to width, case and the choice of hiragana or katakana. */
 export function foldForSearch(text: string): string {
   return (
@@ -21,6 +24,7 @@ export function foldForSearch(text: string): string {
       .replace(INVISIBLE, "")
       // NFKC would put a space before a free-standing voicing mark instead of joining it.
       .replace(/[゛゜]/g, (mark) => (mark === "゛" ? "\u3099" : "\u309A"))
+      .replace(PILED_MARKS, "$1")
       .normalize("NFKD")
       .toLowerCase()
       // What is left of a Turkish İ.

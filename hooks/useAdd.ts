@@ -1,43 +1,48 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { addPastedLink, addPhotos, type AddOutcome } from "@/services/add/addFromApp"
+import {
+  addPastedLink,
+  addPhotos,
+  type AddOutcome,
+  type PickedPhoto,
+} from "@/services/add/addFromApp"
 import { showToast } from "@/stores/toastStore"
 import { useRunningApp } from "./useRunningApp"
 import { useSingleRun } from "./useSingleRun"
 
+/** Hears why nothing was added, or null when the user cancelled. */
+type OnNothingAdded = (problem: string | null) => void
+
 export interface AddActions {
   isBusy: boolean
-  problem: string | null
-  pickPhotos(): void
-  pasteLink(): void
+  pickPhotos(onNothingAdded: OnNothingAdded): void
+  pasteLink(onNothingAdded: OnNothingAdded): void
 }
 
 export function useAdd(onAdded: (itemId: string) => void): AddActions {
   const { t } = useTranslation()
   const { library, device, takeIn } = useRunningApp()
   const { isBusy, run } = useSingleRun()
-  const [problem, setProblem] = useState<string | null>(null)
 
-  function start(add: () => Promise<AddOutcome | null>): void {
+  function start(add: () => Promise<AddOutcome | null>, onNothingAdded: OnNothingAdded): void {
     run(async () => {
-      setProblem(null)
       const outcome = await add().catch((): AddOutcome => ({
         status: "refused",
         cause: "notStored",
       }))
-      if (outcome?.status === "refused") setProblem(t(`share.${outcome.cause}`))
-      if (outcome?.status !== "added") return
+      if (outcome?.status !== "added") return onNothingAdded(outcome && t(`share.${outcome.cause}`))
       if (outcome.photosLeftOut > 0) showToast(t("inbox.leftOut", { count: outcome.photosLeftOut }))
       onAdded(outcome.itemId)
     })
   }
 
   async function addPicked(): Promise<AddOutcome | null> {
-    const photos = await device.pickPhotos()
+    let photos: PickedPhoto[] = []
     try {
+      photos = await device.pickPhotos()
       return photos.length > 0 ? await addPhotos(library, takeIn, photos) : null
     } finally {
-      await Promise.allSettled(photos.map(({ uri }) => device.releasePhoto(uri)))
+      // What stays goes at the next launch.
+      await device.discardPickedCopies(photos.map(({ uri }) => uri)).catch(() => undefined)
     }
   }
 
@@ -46,5 +51,9 @@ export function useAdd(onAdded: (itemId: string) => void): AddActions {
     return addPastedLink(library, takeIn, await device.readClipboard().catch(() => ""))
   }
 
-  return { isBusy, problem, pickPhotos: () => start(addPicked), pasteLink: () => start(addPasted) }
+  return {
+    isBusy,
+    pickPhotos: (onNothingAdded) => start(addPicked, onNothingAdded),
+    pasteLink: (onNothingAdded) => start(addPasted, onNothingAdded),
+  }
 }

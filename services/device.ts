@@ -2,13 +2,14 @@ import { randomUUID } from "expo-crypto"
 import { receiveAddressShare } from "./add/addressShare"
 import { readClipboard } from "./add/clipboard"
 import { pickPhotos } from "./add/photoPicker"
-import { releasePhoto } from "./add/releasePhoto"
+import { discardPickedCopies } from "./add/pickedCopies"
 import { deviceArchiver } from "./archive/deviceArchiver"
 import { deviceBilling } from "./billing/deviceBilling"
 import { connectToSqlite } from "./db/sqlite"
 import { openDeviceFiles } from "./files/deviceFiles"
 import { deviceCodec } from "./images/deviceCodec"
 import { openLink } from "./items/openLink"
+import { typingJournal } from "./items/typingJournal"
 import { deviceOcr } from "./ocr/deviceOcr"
 import { pageFetch } from "./preview/pageFetch"
 import { deviceNotifier } from "./review/deviceNotifier"
@@ -25,7 +26,8 @@ export const device = {
   archiver: deviceArchiver,
   receiveAddressShare,
   pickPhotos,
-  releasePhoto,
+  discardPickedCopies,
+  typingJournal,
   readClipboard,
   openLink,
   newId: (): string => randomUUID(),

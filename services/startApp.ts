@@ -4,6 +4,7 @@ import { openDatabase } from "./db/database"
 import type { Device } from "./device"
 import { countSetAside } from "./inbox/inboxFolders"
 import { takeInShares, type IntakeProgress, type IntakeReport } from "./inbox/intake"
+import { saveUnsavedTyping } from "./items/typing"
 import type { Library } from "./library"
 import { createOcrQueue } from "./ocr/ocrQueue"
 import { createPreviewQueue, type PreviewQueue } from "./preview/previewQueue"
@@ -54,7 +55,11 @@ async function openLibrary(device: Device, observer: AppObserver): Promise<Libra
 /** Resolves once Home can show: after new links are in, but not after new photos. */
 export async function startApp(device: Device, observer: AppObserver): Promise<RunningApp> {
   const library = await openLibrary(device, observer)
-  await tidyAtLaunch(library)
+  await Promise.allSettled([
+    tidyAtLaunch(library),
+    saveUnsavedTyping(library, device.typingJournal),
+    device.discardPickedCopies([]),
+  ])
   const previews = createPreviewQueue(library, device.fetch)
   const ocr = createOcrQueue(library, device.ocrEngine)
   const review = createWeeklyReview(library, device.notifier, observer.reviewWording)

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type ViewStyle } from "react-native"
+import { Keyboard, View, type ViewStyle } from "react-native"
 import { TabHeading } from "@/components/Headers"
 import { ItemList } from "@/components/items/ItemList"
 import { ItemRow } from "@/components/items/ItemRow"
@@ -32,7 +32,10 @@ export function SearchScreen(): ReactElement {
             ? t("search.matchedIn", { fields: fields.join(t("search.separator")) })
             : undefined
         }
-        onPress={() => routes.navigate("Item", { id: hit.id })}
+        onPress={() => {
+          Keyboard.dismiss()
+          routes.navigate("Item", { id: hit.id })
+        }}
       />
     )
   }

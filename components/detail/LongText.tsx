@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import type { ViewStyle } from "react-native"
+import type { TextStyle, ViewStyle } from "react-native"
 import { firstCharacters } from "@/domain/characters"
+import { textBlocks } from "@/domain/textBlocks"
 import { spacing } from "@/theme/measures"
 import { Button } from "../Button"
 import { Card } from "../Card"
@@ -15,9 +16,14 @@ export function LongText({ text }: { text: string }): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const opening = firstCharacters(text, OPENING_LENGTH)
   const isFolded = !isOpen && opening !== text
+  const blocks = isFolded ? [`${opening}…`] : textBlocks(text)
   return (
     <Card style={$card}>
-      <Text selectable>{isFolded ? `${opening}…` : text}</Text>
+      {blocks.map((block, index) => (
+        <Text key={index} selectable style={blocks.length > 1 && $article}>
+          {block.replace(/\n$/, "")}
+        </Text>
+      ))}
       {isFolded && (
         <Button kind="quiet" label={t("common.showAll")} onPress={() => setOpen(true)} />
       )}
@@ -26,3 +32,6 @@ export function LongText({ text }: { text: string }): ReactElement {
 }
 
 const $card: ViewStyle = { padding: spacing.md }
+
+// The handwritten font picks each letter by its neighbours, which is far too slow for pages of text.
+const $article: TextStyle = { fontFamily: "System" }

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { useRef, type ReactElement } from "react"
 import type { ItemSummary } from "@/domain/itemSummary"
 import type { PagedItems } from "@/hooks/queries/usePagedItems"
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
 import { spacing } from "@/theme/measures"
 import { useBottomClearance } from "../Screen"
 
@@ -23,7 +24,8 @@ export function ItemList<Entry extends ItemSummary>(
 ): ReactElement | null {
   const { pages, renderRow, header, empty, extraBottom = 0 } = props
   const list = useRef<FlashListRef<Entry>>(null)
-  const paddingBottom = useBottomClearance() + extraBottom + spacing.md
+  const paddingBottom =
+    Math.max(useBottomClearance() + extraBottom, useKeyboardHeight()) + spacing.md
   useScrollToTop(list)
 
   if (!pages.entries) return null

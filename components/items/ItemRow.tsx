@@ -35,7 +35,7 @@ export function ItemRow({ item, note, onPress, children }: ItemRowProps): ReactE
   const content = (
     <>
       <View style={$words}>
-        <Text variant="caption" ink="textDim" numberOfLines={1}>
+        <Text variant="caption" ink="textDim" numberOfLines={3}>
           {facts.filter(Boolean).join(" · ")}
         </Text>
         <Text variant="label" numberOfLines={2}>

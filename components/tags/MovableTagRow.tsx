@@ -64,7 +64,7 @@ export function MovableTagRow(props: MovableTagRowProps): ReactElement {
         </GestureDetector>
         <Tappable aria-label={t("tags.editNamed", { name })} onPress={onEdit} style={$named}>
           <Icon name={`${tag.icon}-outline`} size={20} />
-          <Text variant="label" numberOfLines={1} style={$name}>
+          <Text variant="label" style={$name}>
             {name}
           </Text>
         </Tappable>

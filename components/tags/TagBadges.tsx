@@ -23,7 +23,7 @@ export function TagBadges({ item }: { item: ItemSummary }): ReactElement {
         return (
           <View key={tag.id} style={[$badge, { backgroundColor }]}>
             <Icon name={isDone ? "checkmark-circle" : `${tag.icon}-outline`} size={13} ink={ink} />
-            <Text variant="caption" ink={ink} numberOfLines={1} style={$word}>
+            <Text variant="caption" ink={ink} style={$word}>
               {isDone ? doneWord(t, tag) : tagName(t, tag)}
             </Text>
           </View>
@@ -47,7 +47,7 @@ const $badge: ViewStyle = {
   maxWidth: "100%",
   paddingHorizontal: spacing.xs,
   paddingVertical: spacing.xxxs,
-  borderRadius: radius.round,
+  borderRadius: radius.control,
 }
 
 const $word: TextStyle = { flexShrink: 1 }

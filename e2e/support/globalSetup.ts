@@ -4,7 +4,7 @@ import { join } from "node:path"
 import type { TestProject } from "vitest/node"
 import { buildPreview } from "@/scripts/preview/buildPreview"
 import { startPreviewServer } from "@/scripts/preview/previewServer"
-import { chromiumOptions } from "./chromium"
+import { chromiumOptions } from "@/testing/chromium"
 
 declare module "vitest" {
   interface ProvidedContext {

@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { millisecondsInDay } from "date-fns/constants"
 import { chromium, type BrowserContext, type Page, type Request } from "playwright-core"
 import { inject } from "vitest"
-import { chromiumOptions } from "./chromium"
+import { chromiumOptions } from "@/testing/chromium"
 
 export interface AppOptions {
   /** Where to start, such as "/share?url=…". */

@@ -1,8 +1,8 @@
-import { getStringAsync, getUrlAsync } from "expo-clipboard"
+import { getStringAsync, getUrlAsync, hasStringAsync } from "expo-clipboard"
 import { Platform } from "react-native"
 
 export async function readClipboard(): Promise<string> {
-  const text = await getStringAsync()
-  // "Copy link" on iOS may leave a URL and no text.
-  return text || (Platform.OS === "ios" ? ((await getUrlAsync()) ?? "") : "")
+  // "Copy link" on iOS may leave a URL and no text. Each read there asks the user, so make only one.
+  if (Platform.OS === "ios" && !(await hasStringAsync())) return (await getUrlAsync()) ?? ""
+  return getStringAsync()
 }

@@ -55,7 +55,7 @@ export function zipperContract(zipper: Zipper, openFiles: () => Promise<FileStor
     expect([zipping.at(-1), unzipping.at(-1), zipping.length]).toEqual([1, 1, count])
   })
 
-  test.each(["My #1 100%?/images/a.jpg", "保存\\images\\a.jpg", "./images/a.jpg"])(
+  test.each(["My #1 [100%]|?/images/a.jpg", "保存\\images\\a.jpg", "./images/a.jpg"])(
     "tells where %s ends up",
     async (name) => {
       await files.write(ZIP, zipSync({ [name]: PHOTO }))

@@ -7,10 +7,13 @@ import type { DeviceFiles, FileStore } from "./fileStore"
 const EVEN_IF_PRESENT = { intermediates: true, idempotent: true }
 
 function storeUnder(root: Directory): FileStore {
+  // Android's java.net.URI throws on these, which an imported zip's folder may have in its name.
+  const at = (path: string): string => Paths.join(root, path).replace(/[[\]|]/g, encodeURIComponent)
+
   function existing(path: string): File | Directory | null {
-    const file = new File(root, path)
+    const file = new File(at(path))
     if (file.exists) return file
-    const folder = new Directory(root, path)
+    const folder = new Directory(at(path))
     return folder.exists ? folder : null
   }
 
@@ -21,7 +24,7 @@ function storeUnder(root: Directory): FileStore {
 
   return {
     async list(path) {
-      const folder = new Directory(root, path)
+      const folder = new Directory(at(path))
       return folder.exists ? folder.list().map(({ name }) => name) : []
     },
     async stat(path) {
@@ -31,10 +34,10 @@ function storeUnder(root: Directory): FileStore {
       const isFile = entry instanceof File
       return { name: entry.name, size: isFile ? size : 0, modifiedAt: modificationTime }
     },
-    readText: async (path) => new File(root, path).text(),
-    readBytes: async (path) => new File(root, path).bytes(),
+    readText: async (path) => new File(at(path)).text(),
+    readBytes: async (path) => new File(at(path)).bytes(),
     async write(path, content) {
-      const file = withParents(new File(root, path))
+      const file = withParents(new File(at(path)))
       await file.write(content)
       // When the disk fills, Android writes the bytes that fit and reports nothing.
       if (typeof content !== "string" && file.size !== content.length) {
@@ -42,17 +45,17 @@ function storeUnder(root: Directory): FileStore {
       }
     },
     async copyIn(sourceUri, path) {
-      await new File(sourceUri).copy(withParents(new File(root, path)), { overwrite: true })
+      await new File(sourceUri).copy(withParents(new File(at(path))), { overwrite: true })
     },
     async move(from, to) {
       const source = existing(from)
       // A folder that is there would take the source in, as a child.
       if (!source || existing(to)) throw new Error("A move needs a source and a free name")
-      const target = source instanceof File ? new File(root, to) : new Directory(root, to)
+      const target = source instanceof File ? new File(at(to)) : new Directory(at(to))
       await source.move(withParents(target))
     },
     remove: async (path) => existing(path)?.delete(),
-    uri: async (path) => new File(root, path).uri,
+    uri: async (path) => new File(at(path)).uri,
   }
 }
 

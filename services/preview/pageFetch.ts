@@ -1,10 +1,8 @@
 import { getLocales } from "expo-localization"
 import { fetch } from "expo/fetch"
-
+import { PREVIEW_USER_AGENT } from "@/config/userAgent"
 import type { PageFetch } from "./pageFetchPort"
 
-// Sites that draw themselves with scripts send their metadata to agents that say they are bots.
-const USER_AGENT = "Mozilla/5.0 (compatible; SavedBot/1.0; link preview)"
 // A longer list tells sites more about the user than a preview needs.
 const MAX_LANGUAGES = 4
 
@@ -23,7 +21,7 @@ function acceptLanguage(): string {
 
 export const pageFetch: PageFetch = async (url, init) => {
   const headers = new Headers(init?.headers)
-  headers.set("User-Agent", USER_AGENT)
+  headers.set("User-Agent", PREVIEW_USER_AGENT)
   headers.set("Accept-Language", acceptLanguage())
   // Release builds refuse cleartext. The parser also encodes Japanese hosts and paths.
   const address = new URL(url)

@@ -91,13 +91,10 @@ export async function tap(name: string | RegExp, role = "button"): Promise<void>
   await userEvent.press(await screen.findByRole(role, { name: named(name), disabled: false }))
 }
 
-/** The sheet ignores taps while it slides, so this taps until it is gone. */
 async function chooseInDrawnSheet(action: string): Promise<void> {
-  const option = await screen.findByLabelText(action)
-  await waitFor(async () => {
-    if (screen.queryByLabelText(action)) await fireEvent.press(option)
-    expect(screen.queryByLabelText(action)).toBeNull()
-  })
+  await screen.findByRole("button", { name: "Cancel" })
+  // The sheet is drawn last, over any button of the same name.
+  await fireEvent.press(screen.getAllByRole("button", { name: action }).at(-1))
 }
 
 export async function confirm(action: string): Promise<void> {

@@ -16,7 +16,7 @@ const OFF_THE_NETWORK = [
 /** For Playwright's `chromium.launch`. */
 export function chromiumOptions(): LaunchOptions {
   const CHROMIUM = process.env.CHROMIUM
-  const PATH = process.env.PATH ?? ""
+  const PATH: string = process.env.PATH ?? ""
   const onPath = PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)))
   const executablePath = (CHROMIUM ? [CHROMIUM] : onPath).find(existsSync)
   if (!executablePath) {

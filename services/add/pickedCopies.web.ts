@@ -1,0 +1,3 @@
+export async function discardPickedCopies(uris: string[]): Promise<void> {
+  uris.forEach((uri) => URL.revokeObjectURL(uri))
+}

@@ -1,3 +1,0 @@
-export async function releasePhoto(uri: string): Promise<void> {
-  URL.revokeObjectURL(uri)
-}
