@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react"
+import { useCallback, useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { Button } from "@/components/Button"
@@ -12,6 +12,7 @@ import { Placeholder } from "@/components/Placeholder"
 import { Screen } from "@/components/Screen"
 import { SeeAgainStrip } from "@/components/seeAgain/SeeAgainStrip"
 import { TagFilter } from "@/components/tags/TagFilter"
+import type { ItemSummary } from "@/domain/itemSummary"
 import { useHeldCount, useIsFull, useTags } from "@/hooks/queries/useLibraryFacts"
 import { useShelf } from "@/hooks/queries/usePagedItems"
 import { useTodaysSet } from "@/hooks/queries/useTodaysSet"
@@ -30,6 +31,13 @@ export function HomeScreen(): ReactElement {
   const todaysSet = useTodaysSet()
   const isFull = useIsFull()
 
+  const renderRow = useCallback(
+    (item: ItemSummary) => (
+      <ItemRow item={item} onPress={() => routes.navigate("Item", { id: item.id })} />
+    ),
+    [routes],
+  )
+
   // Everything appears at once, so that nothing moves under a thumb.
   const parts = [useTags(), useHeldCount(), pages.entries, todaysSet, isFull]
   if (parts.includes(undefined)) return <Screen fixed />
@@ -42,9 +50,7 @@ export function HomeScreen(): ReactElement {
       <ItemList
         pages={pages}
         extraBottom={ADD_BUTTON_SIZE}
-        renderRow={(item) => (
-          <ItemRow item={item} onPress={() => routes.navigate("Item", { id: item.id })} />
-        )}
+        renderRow={renderRow}
         header={
           <View style={$header}>
             <TabHeading title={t("common.appName")} />

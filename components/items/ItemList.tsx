@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { useRef, type ReactElement } from "react"
+import { useCallback, useRef, type ReactElement } from "react"
 import type { ItemSummary } from "@/domain/itemSummary"
 import type { PagedItems } from "@/hooks/queries/usePagedItems"
 import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
@@ -9,6 +9,7 @@ import { useBottomClearance } from "../Screen"
 
 interface ItemListProps<Entry> {
   pages: PagedItems<Entry>
+  /** While it stays the same function, only rows whose entry changed are drawn again. */
   renderRow(entry: Entry): ReactElement
   header?: ReactElement | null
   empty: ReactElement | null
@@ -27,6 +28,7 @@ export function ItemList<Entry extends ItemSummary>(
   const paddingBottom =
     Math.max(useBottomClearance() + extraBottom, useKeyboardHeight()) + spacing.md
   useScrollToTop(list)
+  const renderItem = useCallback(({ item }: { item: Entry }) => renderRow(item), [renderRow])
 
   if (!pages.entries) return null
   return (
@@ -34,7 +36,7 @@ export function ItemList<Entry extends ItemSummary>(
       ref={list}
       data={pages.entries}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       onEndReached={pages.loadMore}
