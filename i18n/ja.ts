@@ -270,7 +270,7 @@ export const ja: JapaneseWording = {
   pro: {
     title: "Saved Pro",
     get: "Proにする",
-    hint: "買い切りの購入、または購入の復元",
+    hint: "買い切り購入・購入の復元",
     ownedHint: "購入済み",
     pitch: "買い切りです。月額料金はありません。",
     unlimited: "保存件数が無制限",
