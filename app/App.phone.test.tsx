@@ -74,6 +74,9 @@ describe("shares", () => {
     await launch()
     await see("Blue mug")
     await see(/^1 share couldn't be read/)
+    await tap("Settings", "tab")
+    await see(/an export leaves them out/)
+    await tap("Home", "tab")
 
     await tap("Discard")
     await confirm("Discard")

@@ -253,6 +253,7 @@ export const en = {
     lastExport: "Last export: {{date}}",
     import: "Import",
     importHint: "Adds saves from an export",
+    stuckShares: "Some shares are not in your list yet, so an export leaves them out. See Home.",
     exporting: "Exporting…",
     importing: "Importing…",
     exported_one: "Exported {{count}} save.",

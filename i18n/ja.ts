@@ -246,6 +246,7 @@ export const ja: JapaneseWording = {
     lastExport: "前回の書き出し：{{date}}",
     import: "読み込む",
     importHint: "書き出したファイルから追加します",
+    stuckShares: "リストに入っていない共有は書き出されません。ホームを確認してください。",
     exporting: "書き出し中…",
     importing: "読み込み中…",
     exported_other: "{{count}}件を書き出しました。",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import type { Instant } from "@/domain/item"
 import { useArchive } from "@/hooks/useArchive"
 import { shownDate } from "@/i18n/wording"
+import { useInboxStore } from "@/stores/inboxStore"
 import { Notice } from "../Notice"
 import { Progress } from "../Progress"
 import { Row, RowGroup } from "../Row"
@@ -11,6 +12,7 @@ import { Section } from "../Section"
 export function ArchiveSection({ lastExportAt }: { lastExportAt: Instant | null }): ReactElement {
   const { t } = useTranslation()
   const { isBusy, progress, result, startExport, startImport } = useArchive()
+  const hasStuckShares = useInboxStore(({ stalled, setAside }) => stalled + setAside > 0)
   const lastExport =
     lastExportAt === null
       ? t("archive.neverExported")
@@ -20,6 +22,7 @@ export function ArchiveSection({ lastExportAt }: { lastExportAt: Instant | null 
     <Section title={t("settings.data")}>
       {progress && <Progress {...progress} />}
       {result && <Notice announces {...result} />}
+      {hasStuckShares && <Notice isError message={t("archive.stuckShares")} />}
       <RowGroup>
         <Row
           icon="share-outline"
