@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { use, type ReactElement, type ReactNode } from "react"
-import { View, type ViewStyle } from "react-native"
+import { useWindowDimensions, View, type ViewStyle } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useLook, type Painted } from "@/theme/look"
@@ -18,6 +18,11 @@ export interface ScreenProps {
 export function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets()
   return use(BottomTabBarHeightContext) ?? bottom
+}
+
+/** The width between the insets of a screen. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH) - 2 * spacing.lg
 }
 
 export function Screen({ header, fixed, children }: ScreenProps): ReactElement {

@@ -1,8 +1,9 @@
 import { execFile } from "node:child_process"
 import { cp, mkdtemp, readFile, rm, symlink } from "node:fs/promises"
 import { tmpdir } from "node:os"
-import { join, resolve } from "node:path"
+import { join } from "node:path"
 import { promisify } from "node:util"
+import { OFFLINE_ENV, PROJECT_ROOT } from "@/scripts/expo"
 
 export type PhonePlatform = "ios" | "android"
 
@@ -15,9 +16,8 @@ export interface PrebuiltProject {
   remove(): Promise<void>
 }
 
-const PROJECT = resolve(import.meta.dirname, "..")
 const INPUTS = ["app.config.ts", "package.json", "assets", "config", "modules", "plugins"]
-const OFFLINE = { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1", EXPO_NO_TELEMETRY: "1", CI: "1" }
+const OFFLINE = { ...OFFLINE_ENV, EXPO_NO_TELEMETRY: "1", CI: "1" }
 
 /** Runs `expo prebuild` on a copy, because it rewrites package.json and leaves native folders. */
 export async function prebuild(platform: PhonePlatform): Promise<PrebuiltProject> {
@@ -31,9 +31,9 @@ export async function prebuild(platform: PhonePlatform): Promise<PrebuiltProject
 
   try {
     for (const input of INPUTS) {
-      await cp(join(PROJECT, input), join(root, input), { recursive: true })
+      await cp(join(PROJECT_ROOT, input), join(root, input), { recursive: true })
     }
-    await symlink(join(PROJECT, "node_modules"), join(root, "node_modules"), "junction")
+    await symlink(join(PROJECT_ROOT, "node_modules"), join(root, "node_modules"), "junction")
     await runExpo("cli", ["prebuild", "--no-install", "--platform", platform])
   } catch (error) {
     await remove()

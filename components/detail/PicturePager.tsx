@@ -1,12 +1,12 @@
 import { Image } from "expo-image"
 import { useRef, useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, type ViewStyle } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import { FlatList } from "react-native-gesture-handler"
 import type { ShownPicture } from "@/hooks/queries/useItemDetail"
-import { MAX_PAGE_WIDTH, spacing } from "@/theme/measures"
 import { Card } from "../Card"
 import { IconButton } from "../IconButton"
+import { useContentWidth } from "../Screen"
 import { Tappable } from "../Tappable"
 import { Text } from "../Text"
 
@@ -19,7 +19,7 @@ export function PicturePager({ pictures }: { pictures: ShownPicture[] }): ReactE
   const list = useRef<FlatList<ShownPicture>>(null)
   const [index, setIndex] = useState(0)
   const [isEnlarged, setEnlarged] = useState(false)
-  const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH) - 2 * spacing.lg - CARD_LINES
+  const width = useContentWidth() - CARD_LINES
   const tallest = Math.max(...pictures.map(({ tallness }) => tallness))
   const height = width * (isEnlarged ? tallest : Math.min(tallest, COMPACT_TALLNESS))
   const count = pictures.length

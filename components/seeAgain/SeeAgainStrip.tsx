@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, type TextStyle, type ViewStyle } from "react-native"
+import { View, type TextStyle, type ViewStyle } from "react-native"
 import Animated, { FadeOut, LinearTransition, ReduceMotion } from "react-native-reanimated"
 import type { ShownSet } from "@/hooks/queries/useTodaysSet"
-import { MAX_PAGE_WIDTH, spacing } from "@/theme/measures"
+import { spacing } from "@/theme/measures"
 import { Icon } from "../Icon"
+import { useContentWidth } from "../Screen"
 import { Strip } from "../Strip"
 import { Text } from "../Text"
 import { SeeAgainCard } from "./SeeAgainCard"
@@ -14,7 +15,7 @@ const CLOSING_UP = LinearTransition.duration(220).reduceMotion(ReduceMotion.Syst
 
 export function SeeAgainStrip({ set }: { set: ShownSet }): ReactElement {
   const { t } = useTranslation()
-  const column = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH) - 2 * spacing.lg
+  const column = useContentWidth()
   // Narrower than the column, so that the next card shows that there is more.
   const width = set.cards.length > 1 ? Math.min(column - spacing.lg, 264) : column
 
